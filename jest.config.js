@@ -13,7 +13,7 @@ const babel = {
 
 // These ship only as ES modules, which jest cannot load without a Node flag.
 const esmPackages =
-  "kysely|pg-boss|serialize-error|non-error|p-limit|yocto-queue|env-paths|is-safe-filename|commander|tr46|fast-check|pure-rand|@peculiar";
+  "kysely|pg-boss|serialize-error|non-error|p-limit|yocto-queue|env-paths|is-safe-filename|commander|tr46|fast-check|pure-rand|@peculiar|asn1js";
 
 export default {
   testTimeout: 60_000,
