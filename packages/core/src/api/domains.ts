@@ -4,7 +4,7 @@ import { DomainReport } from "../report.ts";
 import { ROLES } from "../rights.ts";
 import { Count, Id, Timestamp } from "../schemas.ts";
 import { endpoint, pageOf, pageQuery } from "./endpoint.ts";
-import { Notes, Position, Tag, Tags } from "./fields.ts";
+import { Day, Notes, Position, Tag, Tags } from "./fields.ts";
 import { Host, OpenFinding } from "./hosts.ts";
 
 export const DomainSummary = v.object({
@@ -96,8 +96,8 @@ export const updateDomain = endpoint({
       tags: Tags,
       groupId: v.nullable(Id),
       position: Position,
-      /** A day (2027-08-13) or a timestamp, for a registry that publishes no expiry. */
-      manualExpiresAt: v.nullable(v.string()),
+      /** For a registry that publishes no expiry. */
+      manualExpiresAt: v.nullable(Day),
       dynamicAddresses: v.boolean(),
       noWebsite: v.boolean(),
     }),

@@ -50,3 +50,12 @@ export const ReminderDays = v.pipe(
 export const Position = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(1_000_000));
 
 export const Secret = v.pipe(v.string(), v.nonEmpty(), v.maxLength(200));
+
+const NOT_A_DAY = "must be a day such as 2027-08-13";
+
+export const Day = v.pipe(
+  v.string(),
+  v.isoDate(NOT_A_DAY),
+  v.check((day) => day > "1985" && new Date(day).getUTCDate() === Number(day.slice(8)), NOT_A_DAY),
+  v.transform((day) => new Date(day)),
+);
