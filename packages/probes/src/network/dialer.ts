@@ -11,6 +11,8 @@ export interface Target {
   host: string;
   port: number;
   signal: AbortSignal;
+  /** Told each address that passed the guard, as it is tried. */
+  onDial?(address: string): void;
 }
 
 /** The only way out. It connects to the very address that it checked, and closes what it opens. */
@@ -51,7 +53,7 @@ export function createDialer({
   }
 
   function race<T>(
-    { host, signal }: Target,
+    { host, signal, onDial }: Target,
     attempt: (address: string, onEnd: (close: () => void) => void) => Promise<T>,
   ): Promise<T> {
     const { promise, resolve, reject } = Promise.withResolvers<T>();
@@ -68,6 +70,7 @@ export function createDialer({
         const address = candidates[started];
         if (ended || address === undefined) return;
         if (++started < candidates.length) stagger = setTimeout(next, staggerMs);
+        onDial?.(address);
         attempt(address, (close) => closers.push(close)).then(resolve, (error) => {
           if (errors.push(error) === candidates.length) reject(errors[0]);
           else next();

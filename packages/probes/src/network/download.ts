@@ -8,7 +8,7 @@ import type { Network } from "./network.ts";
 export const USER_AGENT = "domain-ssl-monitor (uptime and certificate checks)";
 
 const MAX_REDIRECTS = 5;
-const REDIRECT_STATUSES = new Set([301, 302, 303, 307, 308]);
+export const REDIRECT_STATUSES = new Set([301, 302, 303, 307, 308]);
 
 export interface DownloadOptions {
   maxBytes: number;
@@ -44,9 +44,7 @@ function get(
   { maxBytes, accept = "*/*", signal }: DownloadOptions & { signal: AbortSignal },
 ): Promise<Download> {
   const secure = url.protocol === "https:";
-  if (!secure && url.protocol !== "http:") throw new DialError("malformed");
-  const host = url.hostname.replace(/^\[|\]$/g, "");
-  const port = Number(url.port) || (secure ? 443 : 80);
+  const { host, port } = endpointOf(url);
 
   return dialer.tcp({ host, port, signal }, async (socket) => {
     const servername = net.isIP(host) ? undefined : host;
@@ -66,7 +64,7 @@ function get(
   });
 }
 
-export async function readAtMost(stream: AsyncIterable<Buffer>, maxBytes: number): Promise<Buffer> {
+async function readAtMost(stream: AsyncIterable<Buffer>, maxBytes: number): Promise<Buffer> {
   const chunks: Buffer[] = [];
   let size = 0;
   for await (const chunk of stream) {
@@ -75,4 +73,12 @@ export async function readAtMost(stream: AsyncIterable<Buffer>, maxBytes: number
     chunks.push(chunk);
   }
   return Buffer.concat(chunks);
+}
+
+export function endpointOf({ protocol, hostname, port }: URL): { host: string; port: number } {
+  if (protocol !== "https:" && protocol !== "http:") throw new DialError("malformed");
+  return {
+    host: hostname.replace(/^\[|\]$/g, ""),
+    port: Number(port) || (protocol === "https:" ? 443 : 80),
+  };
 }
