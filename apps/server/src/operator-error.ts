@@ -1,0 +1,2 @@
+/** Reaches the operator as one line, without a stack trace. */
+export class OperatorError extends Error {}

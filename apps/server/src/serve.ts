@@ -1,0 +1,49 @@
+import { once } from "node:events";
+import type { AddressInfo } from "node:net";
+import { createAdaptorServer } from "@hono/node-server";
+import { API_PREFIX } from "@monitor/core/api/endpoint";
+import type { Network } from "@monitor/probes/network/network";
+import { createUser } from "./accounts/users.ts";
+import { logPushSender } from "./delivery/push-sender.ts";
+import { createApp } from "./http/app.ts";
+import { OperatorError } from "./operator-error.ts";
+import { openServices } from "./services.ts";
+import { publicUrlOf, type Settings } from "./settings.ts";
+import { createWorker } from "./worker/worker.ts";
+
+const FIRST_ACCOUNT = "owner@localhost";
+
+/** A worker alone. */
+export async function work(settings: Settings, network: Network) {
+  const services = await openServices(settings, { clock: network.clock, exclusive: true });
+  const worker = await createWorker(services, { network, pushSender: logPushSender(services.log) });
+  worker.start();
+  return { services, worker, close: () => worker.stop().finally(services.close) };
+}
+
+/** The API and a worker in one process. */
+export async function serve(settings: Settings, network: Network) {
+  const { services, worker, close } = await work(settings, network);
+  const { db, clock } = services;
+  const server = createAdaptorServer(createApp({ ...services, wakeWorker: worker.wake }));
+  await once(server.listen(settings.port, settings.host), "listening").catch(async (error) => {
+    await close();
+    const cause =
+      error.code === "EADDRINUSE" ? "the port is in use. Set PORT to another" : error.message;
+    throw new OperatorError(`Cannot listen on ${settings.host}:${settings.port}: ${cause}.`);
+  });
+
+  const anyone = await db.selectFrom("users").select("id").limit(1).executeTakeFirst();
+  if (!anyone) await createUser(db, FIRST_ACCOUNT, "unlimited", clock.now());
+  const url = publicUrlOf({ ...settings, port: (server.address() as AddressInfo).port });
+  console.log(`The API is at ${url}${API_PREFIX}, described by ${url}${API_PREFIX}/openapi.json
+For a token, run: domain-monitor user token ${anyone ? "EMAIL" : FIRST_ACCOUNT}
+To reach it from elsewhere, set HOST=0.0.0.0 and MONITOR_PUBLIC_URL, behind HTTPS.`);
+
+  return {
+    close() {
+      server.close();
+      return close();
+    },
+  };
+}
