@@ -35,7 +35,11 @@ export async function mint(subject: string, options: MintOptions = {}): Promise<
     extensions: [
       new x509.BasicConstraintsExtension(!names, undefined, true),
       ...(names
-        ? [new x509.SubjectAlternativeNameExtension(names.map((value) => ({ type: "dns", value })))]
+        ? [
+            new x509.SubjectAlternativeNameExtension(
+              names.map((value) => ({ type: "dns" as const, value })),
+            ),
+          ]
         : []),
     ],
   });

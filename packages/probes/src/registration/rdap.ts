@@ -3,6 +3,8 @@ import { type RegistrationRecord, statusKey } from "@monitor/core/registration/o
 import * as v from "valibot";
 
 const MAX_ITEMS = 50;
+/** .uz fills unused slots with this. */
+const EMPTY_NAMESERVER_SLOT = "not.defined";
 
 // Registries bend the format, so a member that cannot be read is absent and spoils no other.
 const Text = v.fallback(
@@ -74,7 +76,7 @@ export function parseRdap(json: unknown): RdapAnswer | null {
       dnssec: (domain.secureDNS ?? domain.secureDns)?.delegationSigned ?? null,
       nameservers: sortedSet(
         domain.nameservers.flatMap(({ ldhName }) => (ldhName ? canonicalName(ldhName) : [])),
-      ),
+      ).filter((name) => name !== EMPTY_NAMESERVER_SLOT),
     },
     registrarLink:
       domain.links.find(({ rel, href }) => rel === "related" && href?.includes("/domain/"))?.href ??
