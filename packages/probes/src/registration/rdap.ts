@@ -69,10 +69,7 @@ export function parseRdap(json: unknown): RdapAnswer | null {
       registrarId:
         registrar?.publicIds.find(({ type }) => /iana/i.test(type ?? ""))?.identifier ?? null,
       statuses,
-      transferLocked:
-        statuses.length > 0
-          ? statuses.some((it) => statusKey(it).endsWith("transferprohibited"))
-          : null,
+      transferLocked: lockOf(statuses),
       dnssec: (domain.secureDNS ?? domain.secureDns)?.delegationSigned ?? null,
       nameservers: sortedSet(
         domain.nameservers.flatMap(({ ldhName }) => (ldhName ? canonicalName(ldhName) : [])),
@@ -83,6 +80,13 @@ export function parseRdap(json: unknown): RdapAnswer | null {
       null,
     registrarExpiresAt: dateOf("registrar expiration") ?? dateOf("expiration"),
   };
+}
+
+function lockOf(statuses: string[]): boolean | null {
+  const keys = statuses.map(statusKey);
+  if (keys.some((key) => key.endsWith("transferprohibited"))) return true;
+  // A bare "locked" does not say against what.
+  return keys.length === 0 || keys.includes("locked") ? null : false;
 }
 
 /** RFC 3339 only. Without a zone it is UTC, never this machine's. */
