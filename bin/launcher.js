@@ -13,7 +13,9 @@ const TASKS = {
   cli: ["apps/server/src/main.ts"],
   test: ["node_modules/jest/bin/jest.js"],
   lint: ["node_modules/@biomejs/biome/bin/biome", "check", "--error-on-warnings"],
-  typecheck: ["node_modules/typescript/bin/tsc"],
+  typecheck: ["node_modules/typescript/bin/tsc", "--build", ".", "apps/mobile"],
+  demo: ["apps/server/demo/main.ts"],
+  browser: ["node_modules/@playwright/test/cli.js", "test", "--config", "e2e"],
 };
 
 /** Set-up speaks on stderr, so that stdout carries only a command's result. */
@@ -64,10 +66,36 @@ function installDependencies(env) {
   fs.writeFileSync(stamp, wanted);
 }
 
+/** Builds the web app if any of its sources is newer than the last build. */
+function buildWeb(node, env) {
+  const changedAt = (file) =>
+    fs.statSync(path.join(root, file), { throwIfNoEntry: false })?.mtimeMs ?? 0;
+  const sources = [
+    "apps/mobile/app",
+    "apps/mobile/src",
+    "packages/core",
+    "packages/messages",
+  ].flatMap((folder) =>
+    fs
+      .readdirSync(path.join(root, folder), { recursive: true })
+      .map((file) => path.join(folder, file)),
+  );
+  const builtAt = changedAt("apps/mobile/dist/index.html");
+  if ([...sources, "package-lock.json"].every((file) => changedAt(file) < builtAt)) return;
+  const options = {
+    cwd: path.join(root, "apps/mobile"),
+    env: { ...env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+  };
+  const expo = path.join(root, "node_modules/expo/bin/cli");
+  if (!succeeds(node, [expo, "export", "--platform", "web"], options))
+    fail("The web app could not be built.");
+}
+
 export function launch(task, args) {
   const node = findNode();
   const env = { ...process.env, PATH: path.dirname(node) + path.delimiter + process.env.PATH };
   installDependencies(env);
+  if (["setup", "demo", "browser"].includes(task) || args[0] === "serve") buildWeb(node, env);
   if (task === "setup") return;
 
   const [script, ...fixed] = TASKS[task];

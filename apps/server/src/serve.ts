@@ -3,6 +3,7 @@ import type { AddressInfo } from "node:net";
 import { createAdaptorServer } from "@hono/node-server";
 import { API_PREFIX } from "@monitor/core/api/endpoint";
 import type { Network } from "@monitor/probes/network/network";
+import { createLink, LINK_LIFETIME_MINUTES } from "./accounts/links.ts";
 import { createUser } from "./accounts/users.ts";
 import { logPushSender } from "./delivery/push-sender.ts";
 import { createApp } from "./http/app.ts";
@@ -34,13 +35,19 @@ export async function serve(settings: Settings, network: Network) {
   });
 
   const anyone = await db.selectFrom("users").select("id").limit(1).executeTakeFirst();
-  if (!anyone) await createUser(db, FIRST_ACCOUNT, "unlimited", clock.now());
+  const owner = !anyone && (await createUser(db, FIRST_ACCOUNT, "unlimited", clock.now()));
   const url = publicUrlOf({ ...settings, port: (server.address() as AddressInfo).port });
-  console.log(`The API is at ${url}${API_PREFIX}, described by ${url}${API_PREFIX}/openapi.json
-For a token, run: domain-monitor user token ${anyone ? "EMAIL" : FIRST_ACCOUNT}
-To reach it from elsewhere, set HOST=0.0.0.0 and MONITOR_PUBLIC_URL, behind HTTPS.`);
+  const lines = [
+    `The app is at ${url} and its API at ${url}${API_PREFIX}`,
+    owner && `Sign in as ${FIRST_ACCOUNT} within ${LINK_LIFETIME_MINUTES} minutes:`,
+    owner && `  ${await createLink(db, owner.id, url, clock.now())}`,
+    "For a new sign-in link, run: domain-monitor user link EMAIL",
+    "To reach it from elsewhere, set HOST=0.0.0.0 and MONITOR_PUBLIC_URL, behind HTTPS.",
+  ];
+  console.log(lines.filter(Boolean).join("\n"));
 
   return {
+    services,
     close() {
       server.close();
       return close();

@@ -1,4 +1,4 @@
-import { DAY } from "@monitor/core/time";
+import { type Clock, DAY } from "@monitor/core/time";
 import { createNetwork } from "@monitor/probes/network/network";
 import packet, { type Answer } from "dns-packet";
 import ipaddr from "ipaddr.js";
@@ -16,13 +16,18 @@ export interface Nameserver {
   records?: Answer[];
 }
 
+function stoppedClock(): Clock {
+  const time = Date.now();
+  return { now: () => time };
+}
+
 /** A stand-in internet with the TLD `com`, on loopback. Its clock stands still until advanced. */
-export async function startTestbed() {
-  let time = Date.now();
+export async function startTestbed({ source = stoppedClock() } = {}) {
+  let offset = 0;
   const clock = {
-    now: () => time,
+    now: () => source.now() + offset,
     advance(ms: number) {
-      time += ms;
+      offset += ms;
     },
   };
   const listeners = createListeners();
@@ -47,8 +52,8 @@ export async function startTestbed() {
     mint(name, {
       names: [name],
       issuer,
-      notBefore: time - 80 * DAY,
-      notAfter: time + 300 * DAY,
+      notBefore: clock.now() - 80 * DAY,
+      notAfter: clock.now() + 300 * DAY,
       ...options,
     });
 
@@ -75,7 +80,7 @@ export async function startTestbed() {
     setRecords(name, "TXT", ["v=spf1 -all"]);
     setRecords(`_dmarc.${name}`, "TXT", ["v=DMARC1; p=reject"]);
     const registration: Registration = {
-      expiresAt: time + 400 * DAY,
+      expiresAt: clock.now() + 400 * DAY,
       statuses: ["client transfer prohibited"],
       registrar: "Example Registrar",
       dnssec: true,

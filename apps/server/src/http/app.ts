@@ -5,6 +5,7 @@ import { secureHeaders } from "hono/secure-headers";
 import { sql } from "kysely";
 import { createApi } from "./api.ts";
 import type { ApiServices } from "./route.ts";
+import { createWeb } from "./web.ts";
 
 export function createApp(services: ApiServices): Hono {
   const app = new Hono();
@@ -16,5 +17,5 @@ export function createApp(services: ApiServices): Hono {
       () => c.json({ status: "unavailable" }, 503),
     ),
   );
-  return app;
+  return app.route("/", createWeb());
 }

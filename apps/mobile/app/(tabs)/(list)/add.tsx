@@ -1,0 +1,1 @@
+export { AddDomainScreen as default } from "../../../src/features/domains/add-domain-screen.tsx";

@@ -1,0 +1,1 @@
+export { DomainScreen as default } from "../../../../src/features/domains/domain-screen.tsx";

@@ -1,0 +1,3 @@
+import { createI18n } from "@monitor/messages/translator";
+
+export const i18n = createI18n();
