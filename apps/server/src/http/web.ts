@@ -1,8 +1,7 @@
-import path from "node:path";
 import { serveStatic } from "@hono/node-server/serve-static";
 import { Hono } from "hono";
+import { webDir as root } from "../paths.ts";
 
-const root = path.join(import.meta.dirname, "../../../mobile/dist");
 /** Expo puts a hash of the content in these files' names. */
 const HASHED_FILE = /^\/(_expo\/static|assets)\//;
 
