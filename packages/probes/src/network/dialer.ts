@@ -1,7 +1,7 @@
 import type dgram from "node:dgram";
 import { once } from "node:events";
 import net from "node:net";
-import { DialError } from "./dial-error.ts";
+import { codeOf, DialError, failureOf } from "./dial-error.ts";
 import { type Cidr, mayDial } from "./guard.ts";
 import type { Resolver } from "./resolver.ts";
 import type { Transport } from "./transport.ts";
@@ -72,8 +72,11 @@ export function createDialer({
         if (++started < candidates.length) stagger = setTimeout(next, staggerMs);
         onDial?.(address);
         attempt(address, (close) => closers.push(close)).then(resolve, (error) => {
-          if (errors.push(error) === candidates.length) reject(errors[0]);
-          else next();
+          // No route to IPv6 is this machine's lack, and says nothing about the target.
+          const noIpv6 = net.isIPv6(address) && codeOf(error) === "ENETUNREACH";
+          errors.push(noIpv6 ? new DialError("local", { cause: error }) : error);
+          if (errors.length < candidates.length) next();
+          else reject(errors.find((it) => failureOf(it) !== "local") ?? errors[0]);
         });
       };
       next();
