@@ -40,6 +40,10 @@ test("sign in by link, read the findings, add a host and a domain, and acknowled
   await page.getByLabel("Name or link").fill("https://Unregistered.com/");
   await button("Watch it").click();
   await expect(page.getByText("unregistered.com is not registered.")).toBeVisible();
+  await button("Delete domain").click();
+  await shot("delete");
+  await button("Delete for good").click();
+  await expect(button("4 need attention, 21 fine")).toBeVisible();
 
   await page.getByText("Alerts", { exact: true }).click();
   await expect(button("Acknowledge")).toBeVisible();

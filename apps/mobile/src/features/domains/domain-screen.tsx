@@ -7,9 +7,10 @@ import { useTranslation } from "react-i18next";
 import { toastError, useResource, write } from "../../api/hooks.ts";
 import { Badge } from "../../ui/badge.tsx";
 import { Button } from "../../ui/controls.tsx";
-import { Legend, Line, Padded, Pending, Row, Screen, Scroll } from "../../ui/layout.tsx";
+import { Legend, Line, Pending, Row, Screen, Scroll } from "../../ui/layout.tsx";
 import { Text } from "../../ui/text.tsx";
 import { FindingRow } from "../alerts/finding-row.tsx";
+import { AboutPanel } from "./about-panel.tsx";
 import { DnsPanel, MailPanel, RegistrationPanel } from "./panels.tsx";
 
 export function DomainScreen() {
@@ -45,7 +46,7 @@ export function DomainScreen() {
           {domain.registration && <RegistrationPanel report={domain.registration} />}
           {domain.dns && <DnsPanel report={domain.dns} />}
           {domain.email && <MailPanel report={domain.email} />}
-          <Padded>{domain.notes !== "" && <Text>{domain.notes}</Text>}</Padded>
+          <AboutPanel key={domain.id} domain={domain} />
         </Scroll>
       )}
     </Screen>

@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { Legend, Row } from "../../ui/layout.tsx";
 import { Text } from "../../ui/text.tsx";
 
-function Fact({ label, value }: { label: string; value: string | null | undefined }) {
+export function Fact({ label, value }: { label: string; value: string | null | undefined }) {
   const { t } = useTranslation();
   return (
     <View style={{ flexDirection: "row" }}>
