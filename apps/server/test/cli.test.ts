@@ -35,6 +35,13 @@ test("serve holds its folder, shares it with user commands, and keeps a write th
     expect((await cli(["serve"], { PORT: "0" })).stderr).toMatch(
       /^The data folder .* is in use by another process\.\n$/,
     );
+    const elsewhere = {
+      PORT: new URL(first.api).port,
+      MONITOR_DATA_DIR: path.join(database.env.MONITOR_DATA_DIR, "other"),
+    };
+    expect((await cli(["serve"], elsewhere)).stderr).toMatch(
+      /^Cannot listen .* the port is in use.*\n$/,
+    );
   } finally {
     first.server.kill("SIGKILL");
   }
@@ -72,4 +79,21 @@ test("a wrong setting is one line", async () => {
     code: 3,
     stderr: "MONITOR_CHECK_INTERVAL must be from 5 to 86400 seconds.\n",
   });
+});
+
+test("the embedded database is vacuumed and checkpointed", async () => {
+  const script = `
+    import { scheduleMaintenance } from ${JSON.stringify(path.join(main, "../db/embedded/maintenance.ts"))};
+    import { openDurably } from ${JSON.stringify(path.join(main, "../db/embedded/pglite.ts"))};
+    const db = await openDurably(process.env.MONITOR_DATA_DIR + "/database");
+    await db.exec("create table churn as select generate_series(1, 1000); delete from churn");
+    const { rows: [{ lsn }] } = await db.query("select pg_current_wal_lsn() as lsn");
+    await new Promise((ended) => scheduleMaintenance(db, async () => ended, 1000));
+    const { rows } = await db.query(
+      "select pg_relation_size('churn')::int as size, checkpoint_lsn > $1 as moved from pg_control_checkpoint()", [lsn]);
+    console.log(JSON.stringify(rows));
+    process.exit();`;
+  expect(JSON.parse((await node(["--input-type=module", "-e", script])).stdout)).toEqual([
+    { size: 0, moved: true },
+  ]);
 });

@@ -72,6 +72,7 @@ export function useMonitor() {
       db,
       api,
       signUp,
+      takeLog: () => logged.splice(0),
       clientOf,
       pass,
       get: async (path) => (await api("GET", path)).body,

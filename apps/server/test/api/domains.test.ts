@@ -1,5 +1,6 @@
 import { DomainDetail } from "@monitor/core/api/domains";
 import { MINUTE } from "@monitor/core/time";
+import { sql } from "kysely";
 import * as v from "valibot";
 import { createLink } from "../../src/accounts/links.ts";
 import { applyPlanLimits } from "../../src/billing/limits.ts";
@@ -122,4 +123,15 @@ test("a link signs in once, and only for 15 minutes", async () => {
   expect((await redeem(token)).body.code).toBe("link-expired");
   m.bed.clock.advance(15 * MINUTE);
   expect((await redeem(late)).body.code).toBe("link-expired");
+});
+
+test("a database timeout is a 503, and nothing is half written", async () => {
+  await sql`
+    create function stall() returns trigger language plpgsql as 'begin raise query_canceled; end';
+    create trigger stall before insert on hosts execute function stall()`.execute(m.db);
+  const { status } = await m.api("POST", "/domains", { name: "a.com" });
+  await sql`drop function stall cascade`.execute(m.db);
+  expect(status).toBe(503);
+  expect(m.takeLog()).toHaveLength(1);
+  expect(await listed()).toEqual([]);
 });
