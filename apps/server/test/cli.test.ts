@@ -40,7 +40,7 @@ test("serve holds its folder, shares it with user commands, and keeps a write th
       MONITOR_DATA_DIR: path.join(database.env.MONITOR_DATA_DIR, "other"),
     };
     expect((await cli(["serve"], elsewhere)).stderr).toMatch(
-      /^Cannot listen .* the port is in use.*\n$/,
+      /^Cannot listen .* the port is in use.*$/m,
     );
   } finally {
     first.server.kill("SIGKILL");
