@@ -64,6 +64,28 @@ describe("registration", () => {
     expect((await m.get(`/domains/${id}`)).status).toBe("ok");
   });
 
+  test("a move to another registrar and fewer nameservers is one notification", async () => {
+    await m.watch(NAME);
+    shop.registration.registrar = "Another Registrar";
+    const dropped = shop.registration.nameservers.pop();
+    m.bed.records.splice(
+      m.bed.records.findIndex(({ data }) => data === dropped),
+      1,
+    );
+    await m.pass(6 * HOUR);
+    await m.pass(3 * MINUTE);
+    await m.pass(MINUTE);
+    expect(await m.news()).toEqual(
+      onePush("warning domain.nameservers-changed", "warning domain.registrar-changed"),
+    );
+  });
+
+  test("a domain is expired from the first moment past its date", async () => {
+    shop.registration.expiresAt = m.bed.clock.now() - SECOND;
+    await m.watch(NAME);
+    expect(await m.news()).toEqual(onePush("critical domain.expired"));
+  });
+
   test("an unregistered domain is one alert", async () => {
     await m.watch("nobody-has-this.com");
     expect(await m.news()).toEqual(onePush("critical domain.unregistered"));
